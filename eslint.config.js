@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 // A layer imports only from the layers after it.
@@ -26,6 +26,7 @@ module.exports = defineConfig([
 	expoConfig,
 	{
 		settings: {
+			'import/internal-regex': '^@/',
 			'import/resolver': {
 				typescript: { project: './jsconfig.json', extensions: ['.js', '.jsx', '.json', '.ts'] },
 			},
@@ -36,7 +37,6 @@ module.exports = defineConfig([
 				'error',
 				{
 					groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
-					pathGroups: [{ pattern: '@/**', group: 'internal' }],
 					'newlines-between': 'always',
 					alphabetize: { order: 'asc', caseInsensitive: true },
 				},
