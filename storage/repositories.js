@@ -1,4 +1,5 @@
 import { timestampSchema } from '@/schemas/fields';
+import { healthOutboxSchema } from '@/schemas/health';
 import {
 	DEFAULT_SETTINGS,
 	entitlementSchema,
@@ -23,6 +24,7 @@ export function createRepositories(keyValueStore) {
 		regimenRepository: createRecord(STORAGE_KEYS.regimen, regimenSchema),
 		settingsRepository: createRecord(STORAGE_KEYS.settings, settingsSchema, DEFAULT_SETTINGS),
 		entitlementRepository: createRecord(STORAGE_KEYS.entitlement, entitlementSchema),
+		healthOutboxRepository: createRecord(STORAGE_KEYS.healthOutbox, healthOutboxSchema, []),
 		deletionTimeRepository: createRecord(STORAGE_KEYS.dataDeletedAt, timestampSchema),
 	};
 }
