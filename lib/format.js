@@ -38,6 +38,11 @@ export function formatDate(date, now, pattern = DATE_PATTERNS.short) {
 	return format(toDateObject(date), shouldShowYear ? `${pattern}, yyyy` : pattern);
 }
 
+export function formatPeriod({ startDate, endDate }, now) {
+	const endText = formatDate(endDate, now);
+	return startDate === endDate ? endText : `${formatDate(startDate, now)} – ${endText}`;
+}
+
 export const formatFullDate = (date) => format(toDateObject(date), 'MMM d, yyyy');
 
 export const formatMonth = (month) => format(toDateObject(`${month}-01`), 'MMMM yyyy');

@@ -1,9 +1,11 @@
 import { addMinutes } from 'date-fns/addMinutes';
 
 import { PILL_TIMER_MINUTES } from '@/constants/limits';
+import { NOTIFICATION_ID_PREFIXES } from '@/constants/notifications';
 
 import { toDate, toTimestamp } from './dates';
 import { filterByDate, getLatestEntry } from './entries';
+import { formatTimestampTime } from './format';
 
 export const PILL_TIMER_SECONDS = PILL_TIMER_MINUTES * 60;
 
@@ -37,5 +39,16 @@ export function getPillTimeChanges(pill, takenAt) {
 		takenAt,
 		timerEndsAt: getTimerEnd(takenAt),
 		timerState: pill.timerState === 'cancelled' ? 'cancelled' : 'running',
+	};
+}
+
+export function buildEndNotification({ takenAt, timerEndsAt }) {
+	const fireAt = new Date(timerEndsAt).toISOString();
+	return {
+		id: `${NOTIFICATION_ID_PREFIXES.pillTimer}${fireAt}`,
+		fireAt,
+		title: 'Wait time over',
+		body: `Pill logged at ${formatTimestampTime(takenAt)}.`,
+		actions: [],
 	};
 }

@@ -41,6 +41,15 @@ export const regimenFormSchema = z.discriminatedUnion('type', [
 	}),
 ]);
 
+export function getRegimenFormValues(regimen) {
+	return {
+		type: regimen?.type ?? 'weekly_shot',
+		medName: regimen?.medName ?? '',
+		shotWeekday: regimen?.shotWeekday ?? null,
+		shotTime: regimen?.shotTime ?? '08:00',
+	};
+}
+
 export const shotFormSchema = z.object({
 	site: siteSchema,
 	time: entryTimeSchema,

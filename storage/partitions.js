@@ -1,4 +1,6 @@
+import { ENTRY_KINDS } from '@/constants/entryKinds';
 import { SITES } from '@/constants/sites';
+import { SYMPTOM_LABELS } from '@/constants/symptoms';
 import { getEntryLocator, getEntryTime, isTombstone } from '@/lib/entries';
 
 import { getPartitionKey, parsePartitionKey, parseQuarantineKey, STORAGE_KEYS } from './keys';
@@ -15,7 +17,9 @@ function hasContent(entry) {
 		case 'pill':
 			return typeof entry.timerEndsAt === 'string';
 		case 'side_effect':
-			return Array.isArray(entry.symptoms);
+			return (
+				entry.symptoms.length > 0 && entry.symptoms.every(({ kind }) => kind in SYMPTOM_LABELS)
+			);
 		default:
 			return typeof entry.value === 'number';
 	}
@@ -28,7 +32,9 @@ function isValidRow(row) {
 	}
 	return (
 		isPointer(row) ||
-		(!Number.isNaN(Date.parse(getEntryTime(row))) && (isTombstone(row) || hasContent(row)))
+		(ENTRY_KINDS.includes(row.kind) &&
+			!Number.isNaN(Date.parse(getEntryTime(row))) &&
+			(isTombstone(row) || hasContent(row)))
 	);
 }
 

@@ -2,23 +2,10 @@ import { NOTIFICATION_ID_PREFIXES } from '@/constants/notifications';
 import { withTimeout } from '@/lib/async';
 import { getActiveThemeName } from '@/lib/entitlement';
 import { getLatestEntry } from '@/lib/entries';
-import { formatTimestampTime } from '@/lib/format';
-import { getTimerState } from '@/lib/pillTimer';
+import { buildEndNotification, getTimerState } from '@/lib/pillTimer';
 import { readSnapshot, subscribeToSnapshot } from '@/storage/snapshot';
 
 import { replaceScheduled } from './notifications';
-
-const getNotificationId = (pill) => `${NOTIFICATION_ID_PREFIXES.pillTimer}${pill.timerEndsAt}`;
-
-function buildEndNotification(pill) {
-	return {
-		id: getNotificationId(pill),
-		fireAt: new Date(pill.timerEndsAt).toISOString(),
-		title: 'Wait time over',
-		body: `Pill logged at ${formatTimestampTime(pill.takenAt)}.`,
-		actions: [],
-	};
-}
 
 /** Mirrors the latest pill's timer to its end notification and to the Live Activity. */
 export function createPillTimerSync({ services: { notifier, liveTimer }, repositories }) {
@@ -29,7 +16,7 @@ export function createPillTimerSync({ services: { notifier, liveTimer }, reposit
 			idPrefixes: [NOTIFICATION_ID_PREFIXES.pillTimer],
 			notifications: shouldSchedule ? [buildEndNotification(pill)] : [],
 			// An inexact Android alarm can still be pending after the timer's end.
-			retainedIds: timerState === 'done' ? [getNotificationId(pill)] : [],
+			retainedIds: timerState === 'done' ? [buildEndNotification(pill).id] : [],
 		});
 	}
 
