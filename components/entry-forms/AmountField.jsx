@@ -1,0 +1,91 @@
+import { useController } from 'react-hook-form';
+import { TextInput, View } from 'react-native';
+
+import Card from '@/components/ui/Card';
+import Chip from '@/components/ui/Chip';
+import IconButton from '@/components/ui/IconButton';
+import InlineError from '@/components/ui/InlineError';
+import Text from '@/components/ui/Text';
+import { useTheme } from '@/context/ThemeProvider';
+import { formatAmountInput, stepAmount } from '@/lib/amount';
+import { formatNumber } from '@/lib/format';
+import { getDisplayRange } from '@/lib/units';
+import { formatRangeMessage } from '@/schemas/forms';
+
+const STEPS = { protein: 5, water: 50, weight: 0.1 };
+const PRESETS = { protein: [10, 20, 30, 40], water: [250, 330, 500, 750], weight: [] };
+
+// A TextInput does not size itself to its text. This is the display font's widest digit.
+const DIGIT_WIDTH = 34;
+
+/** Edits the form's `amount` field, as text in `unit`. */
+export default function AmountField({ control, kind, unit, shouldAutoFocus }) {
+	const { colors } = useTheme();
+	const { field, fieldState } = useController({ control, name: 'amount' });
+	const digitCount = Math.max(field.value.replace(/[.,]/, '').length, 1);
+	const separatorWidth = /[.,]/.test(field.value) ? DIGIT_WIDTH / 2 : 0;
+
+	const renderStepButton = (icon, label, step) => (
+		<IconButton
+			icon={icon}
+			label={`${label} by ${formatNumber(Math.abs(step))} ${unit}`}
+			className="bg-muted"
+			onPress={() => field.onChange(stepAmount(field.value, step, getDisplayRange(kind, unit)))}
+		/>
+	);
+
+	return (
+		<>
+			<Card
+				className={`gap-1 border-2 px-3 py-6 ${fieldState.error ? 'border-destructive' : 'border-card'}`}
+			>
+				<View className="flex-row items-center">
+					{renderStepButton('minus', 'Decrease', -STEPS[kind])}
+					<View className="flex-1 flex-row items-end justify-center">
+						<TextInput
+							aria-label={`Amount in ${unit}`}
+							inputMode="decimal"
+							autoFocus={shouldAutoFocus}
+							selectTextOnFocus
+							allowFontScaling={false}
+							placeholder="0"
+							placeholderTextColor={colors.bodyMapRegion}
+							selectionColor={colors.primary}
+							value={field.value}
+							onChangeText={field.onChange}
+							className="h-[72px] min-w-11 shrink p-0 font-display text-[52px] text-foreground outline-none"
+							style={{ width: digitCount * DIGIT_WIDTH + separatorWidth + 4, textAlign: 'center' }}
+						/>
+						<Text
+							variant="strong"
+							maxFontSizeMultiplier={1.2}
+							className="pb-3 text-lg text-muted-foreground"
+						>
+							{unit}
+						</Text>
+					</View>
+					{renderStepButton('plus', 'Increase', STEPS[kind])}
+				</View>
+				{fieldState.error ? (
+					<InlineError message={fieldState.error.message} className="justify-center" />
+				) : (
+					<Text variant="secondary" className="text-center">
+						{formatRangeMessage(kind, unit)}
+					</Text>
+				)}
+			</Card>
+			{PRESETS[kind].length > 0 && (
+				<View className="flex-row flex-wrap gap-x-1.5">
+					{PRESETS[kind].map((value) => (
+						<Chip
+							key={value}
+							label={`${formatNumber(value)} ${unit}`}
+							className="grow"
+							onPress={() => field.onChange(formatAmountInput(value))}
+						/>
+					))}
+				</View>
+			)}
+		</>
+	);
+}

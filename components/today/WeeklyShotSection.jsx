@@ -1,0 +1,48 @@
+import DamagedPartitionsNotice from '@/components/app/DamagedPartitionsNotice';
+import { useShotLog } from '@/hooks/useEntryQueries';
+import { getLatestEntry } from '@/lib/entries';
+import { suggestSite } from '@/lib/siteRotation';
+
+import CountdownCard, { UnknownCountdownCard } from './CountdownCard';
+import LoadFailureNotice from './LoadFailureNotice';
+import LoggingPausedNotice from './LoggingPausedNotice';
+import OffScheduleQuestion from './OffScheduleQuestion';
+import PlaceholderCard from './PlaceholderCard';
+import SuggestedSiteCard from './SuggestedSiteCard';
+
+export default function WeeklyShotSection({ regimen }) {
+	const { data: shotLog, isPending, isError, refetch } = useShotLog();
+
+	if (isError) {
+		return <LoadFailureNotice title="Couldn’t load your shots" onRetry={refetch} />;
+	}
+	if (isPending) {
+		return <PlaceholderCard />;
+	}
+
+	const { shots, isLastShotKnown, damagedPartitions } = shotLog;
+	const damageNotice = (
+		<DamagedPartitionsNotice partitions={damagedPartitions.filter(({ isCorrupt }) => isCorrupt)} />
+	);
+	if (!isLastShotKnown) {
+		return (
+			<>
+				<UnknownCountdownCard regimen={regimen} />
+				{damageNotice}
+			</>
+		);
+	}
+
+	const lastShot = getLatestEntry(shots);
+	return (
+		<>
+			<CountdownCard regimen={regimen} lastShot={lastShot} />
+			<OffScheduleQuestion shotWeekday={regimen.shotWeekday} lastShot={lastShot} />
+			{lastShot && (
+				<LoggingPausedNotice description="The countdown runs from your last logged shot. Nothing has been deleted." />
+			)}
+			{damageNotice}
+			<SuggestedSiteCard suggestedSite={suggestSite(shots)} lastShot={lastShot} />
+		</>
+	);
+}
