@@ -65,7 +65,7 @@ function describePill(pills, now) {
 		const lastPill = getLatestEntry(pills);
 		const summary = lastPill
 			? `Last: ${formatRelativeDate(getEntryDate(lastPill), now)}`
-			: 'No pill logged today';
+			: 'Open to log';
 		return { headline: 'Not logged', summary };
 	}
 	const summary =

@@ -11,6 +11,7 @@ const MAX_MEDIUM_RING_SIZE = 108;
 const MAX_SMALL_RING_SIZE = 46;
 const MIN_RING_SIZE = 24;
 const SMALL_TEXT_HEIGHT = 58;
+const CHARACTER_WIDTH_RATIO = 0.5;
 const FONT_FAMILIES = { regular: 'Figtree_400Regular', strong: 'Figtree_600SemiBold' };
 
 function Ring({ content, size }) {
@@ -35,28 +36,38 @@ function FittedText({ content, text, fontSize, weight = 'regular', lineCount = 1
 	);
 }
 
-function SmallLayout({ content, innerHeight }) {
+// The size is estimated first, because auto-sizing alone would leave the rest of the box empty.
+function Headline({ content, width, maxFontSize }) {
+	const fittingSize = Math.floor(width / (content.headline.length * CHARACTER_WIDTH_RATIO));
+	const fontSize = Math.min(maxFontSize, fittingSize);
+	return (
+		<FittedText content={content} text={content.headline} fontSize={fontSize} weight="strong" />
+	);
+}
+
+function SmallLayout({ content, innerWidth, innerHeight }) {
 	const ringSize = Math.min(MAX_SMALL_RING_SIZE, innerHeight - SMALL_TEXT_HEIGHT);
 	return (
 		<FlexWidget style={{ width: 'match_parent', height: 'match_parent', paddingVertical: PADDING }}>
 			{ringSize >= MIN_RING_SIZE && <Ring content={content} size={ringSize} />}
 			<FlexWidget style={{ flex: 1 }} />
-			<FittedText content={content} text={content.headline} fontSize={31} weight="strong" />
+			<Headline content={content} width={innerWidth} maxFontSize={31} />
 			<FittedText content={content} text={content.summary} fontSize={13} />
 		</FlexWidget>
 	);
 }
 
 function MediumLayout({ content, innerWidth, innerHeight }) {
-	const { caption, headline, details } = content;
+	const { caption, details } = content;
 	const ringSize = Math.floor(Math.min(MAX_MEDIUM_RING_SIZE, innerHeight, innerWidth / 3));
+	const textWidth = innerWidth - ringSize - RING_GAP;
 	const lineCount = details.length === 1 ? 2 : 1;
 	return (
 		<FlexWidget style={{ height: 'match_parent', flexDirection: 'row', alignItems: 'center' }}>
 			<Ring content={content} size={ringSize} />
-			<FlexWidget style={{ width: innerWidth - ringSize - RING_GAP, marginLeft: RING_GAP }}>
+			<FlexWidget style={{ width: textWidth, marginLeft: RING_GAP }}>
 				<FittedText content={content} text={caption} fontSize={13} weight="strong" />
-				<FittedText content={content} text={headline} fontSize={34} weight="strong" />
+				<Headline content={content} width={textWidth} maxFontSize={34} />
 				{details.map((text) => (
 					<FittedText
 						key={text}
