@@ -21,8 +21,9 @@ const SHEET_ROUTES = [
 	'regimen',
 	'restore',
 	'paywall',
-	'legal/[name]',
 ];
+
+const SHEET_OPTIONS = { presentation: 'modal' };
 
 export const unstable_settings = { anchor: '(tabs)' };
 
@@ -60,12 +61,14 @@ export default function RootLayout() {
 					<Stack.Screen name="(tabs)" />
 					<Stack.Screen name="trends" />
 					{SHEET_ROUTES.map((name) => (
-						<Stack.Screen key={name} name={name} options={{ presentation: 'modal' }} />
+						<Stack.Screen key={name} name={name} options={SHEET_OPTIONS} />
 					))}
 				</Stack.Protected>
 				<Stack.Protected guard={!isOnboarded}>
 					<Stack.Screen name="onboarding" />
 				</Stack.Protected>
+				{/* Health Connect links to the privacy page, also before onboarding. */}
+				<Stack.Screen name="legal/[name]" options={SHEET_OPTIONS} />
 			</Stack>
 		</AppFrame>
 	);

@@ -7,7 +7,7 @@ export const REGIMEN_TYPE_DETAILS = {
 	daily_pill: {
 		label: 'Daily pill',
 		icon: 'pill',
-		description: 'One tap to log, then a 30-minute wait timer.',
+		description: 'One tap to log, then a timer for the 30-minute wait.',
 	},
 };
 

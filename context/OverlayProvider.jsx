@@ -14,7 +14,7 @@ export function OverlayProvider({ children }) {
 
 	const actions = useMemo(
 		() => ({
-			/** Shows `{ message, tone: 'success' | 'error' | 'neutral', onUndo }`. */
+			/** Shows `{ message, tone: 'success' | 'error' | 'neutral', position, onUndo }`. */
 			showToast: setToast,
 			hideToast: () => setToast(null),
 

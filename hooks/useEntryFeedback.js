@@ -12,16 +12,16 @@ export function useEntryFeedback() {
 	const runWithErrorToast = useErrorToast();
 
 	return useMemo(() => {
-		function showUndoToast(message, undoChange, tone = 'success') {
+		function showUndoToast(message, undoChange, toastOptions) {
 			const onUndo = () => runWithErrorToast('Couldn’t undo that.', undoChange);
-			showToast({ message, tone, onUndo });
+			showToast({ message, tone: 'success', onUndo, ...toastOptions });
 		}
 
 		return {
 			showUndoToast,
 
-			showCreatedToast: (message, entry) =>
-				showUndoToast(message, () => entryRepository.deleteEntry(entry)),
+			showCreatedToast: (message, entry, toastOptions) =>
+				showUndoToast(message, () => entryRepository.deleteEntry(entry), toastOptions),
 
 			showUpdatedToast: () => showToast({ message: 'Changes saved', tone: 'success' }),
 
@@ -30,11 +30,9 @@ export function useEntryFeedback() {
 				runWithErrorToast('Couldn’t delete the entry. Please try again.', async () => {
 					const deletedEntry = await entryRepository.deleteEntry(entry);
 					if (deletedEntry) {
-						showUndoToast(
-							'Entry deleted',
-							() => entryRepository.createEntry(deletedEntry),
-							'neutral',
-						);
+						showUndoToast('Entry deleted', () => entryRepository.createEntry(deletedEntry), {
+							tone: 'neutral',
+						});
 					}
 					return true;
 				}),

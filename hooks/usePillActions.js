@@ -75,7 +75,7 @@ export function usePillActions() {
 	const cancelTimer = (pill) =>
 		runWithErrorToast('Couldn’t cancel the timer. Please try again.', async () => {
 			await setTimerState(pill, 'cancelled');
-			showUndoToast('Timer cancelled', () => setTimerState(pill, 'running'), 'neutral');
+			showUndoToast('Timer cancelled', () => setTimerState(pill, 'running'), { tone: 'neutral' });
 		});
 
 	return { logPill, cancelTimer };

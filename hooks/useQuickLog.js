@@ -28,7 +28,8 @@ export function useQuickLog() {
 		runWithErrorToast('Couldn’t save that. Please try again.', async () => {
 			const fields = await buildFields(toTimestamp(new Date()));
 			const entry = await repositories.entryRepository.createEntry({ id: randomUUID(), ...fields });
-			showCreatedToast(formatLoggedMessage(entry), entry);
+			// At the bottom the toast would cover the symptom chips, and a second tap could hit Undo.
+			showCreatedToast(formatLoggedMessage(entry), entry, { position: 'top' });
 		});
 	}
 

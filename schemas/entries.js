@@ -64,5 +64,6 @@ export const tombstoneSchema = z.discriminatedUnion('kind', [
 		kind: z.enum(INTAKE_KINDS),
 		at: timestampSchema,
 		origin: originSchema,
+		isSampleMissing: z.boolean().optional(),
 	}),
 ]);

@@ -22,7 +22,7 @@ export default function NotesField({ control }) {
 				textAlignVertical="top"
 				value={field.value}
 				onChangeText={field.onChange}
-				className="max-h-40 min-h-14 px-3.5 pt-3.5 font-body text-[16px] text-foreground outline-none"
+				className="min-h-14 px-3.5 pb-1 pt-3.5 font-body text-[16px] text-foreground outline-none web:[field-sizing:content]"
 			/>
 			<View className="flex-row items-center justify-end gap-2 pb-2 pl-2.5 pr-3.5">
 				<InlineError message={fieldState.error?.message} className="flex-1" />

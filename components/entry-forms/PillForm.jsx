@@ -1,4 +1,5 @@
-import Notice from '@/components/ui/Notice';
+import ListRow from '@/components/ui/ListRow';
+import RowGroup from '@/components/ui/RowGroup';
 import SheetFrame from '@/components/ui/SheetFrame';
 import { useSaveEntry } from '@/hooks/useSaveEntry';
 import { useSheetForm } from '@/hooks/useSheetForm';
@@ -18,15 +19,16 @@ export default function PillForm({ entry }) {
 	const isCancelled = entry.timerState === 'cancelled';
 	return (
 		<SheetFrame title="Edit pill" footer={<FormActions sheetForm={sheetForm} entry={entry} />}>
+			<RowGroup>
+				<ListRow
+					icon="pill"
+					title="Pill"
+					subtitle={
+						isCancelled ? 'Its timer was cancelled' : 'Its timer ends 30 minutes after this time'
+					}
+				/>
+			</RowGroup>
 			<WhenField control={sheetForm.form.control} />
-			<Notice
-				icon="timer-outline"
-				title={
-					isCancelled
-						? 'This pill’s timer was cancelled'
-						: 'The timer ends 30 minutes after this time'
-				}
-			/>
 		</SheetFrame>
 	);
 }

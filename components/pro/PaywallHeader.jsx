@@ -2,9 +2,7 @@ import { View } from 'react-native';
 
 import GradientSurface from '@/components/ui/GradientSurface';
 import Icon from '@/components/ui/Icon';
-import IconButton from '@/components/ui/IconButton';
 import Text from '@/components/ui/Text';
-import { goBack } from '@/hooks/navigation';
 import { useRegimen } from '@/hooks/useRecords';
 import { useSheetTopInset } from '@/hooks/useSheetTopInset';
 
@@ -42,15 +40,6 @@ export default function PaywallHeader() {
 						<Text className="flex-1 text-[15px] text-gradient-foreground">{text}</Text>
 					</View>
 				))}
-			</View>
-			<View className="absolute right-5" style={{ top: topInset + 16 }}>
-				<IconButton
-					icon="close"
-					label="Close"
-					color="gradientForeground"
-					className="bg-white/20"
-					onPress={goBack}
-				/>
 			</View>
 		</GradientSurface>
 	);

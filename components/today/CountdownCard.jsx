@@ -47,14 +47,14 @@ function ShotCard({ regimen, headline, detail, filledCount, icon }) {
 }
 
 function describeNextShot({ regimen, nextShotDate, daysLeft, now }) {
-	const dateText = formatDate(nextShotDate, now, DATE_PATTERNS.weekday);
 	if (daysLeft > 0) {
-		return `${dateText} · ${formatTime(regimen.shotTime)}`;
+		return `${formatDate(nextShotDate, now, DATE_PATTERNS.weekday)} · ${formatTime(regimen.shotTime)}`;
 	}
 	if (daysLeft === 0) {
 		return `Usual time ${formatTime(regimen.shotTime)}`;
 	}
-	return `Shot day was ${-daysLeft < DAYS_PER_WEEK ? WEEKDAY_NAMES[regimen.shotWeekday] : dateText}`;
+	const isWithinWeek = -daysLeft < DAYS_PER_WEEK;
+	return `Shot day was ${isWithinWeek ? WEEKDAY_NAMES[regimen.shotWeekday] : formatDate(nextShotDate, now)}`;
 }
 
 export default function CountdownCard({ regimen, lastShot }) {
@@ -65,7 +65,7 @@ export default function CountdownCard({ regimen, lastShot }) {
 	return (
 		<ShotCard
 			regimen={regimen}
-			headline={formatCountdown(daysLeft)}
+			headline={formatCountdown(daysLeft).replace('Overdue ', 'Overdue\n')}
 			detail={describeNextShot({ regimen, nextShotDate, daysLeft, now })}
 			filledCount={getFilledSegmentCount(daysLeft)}
 			icon={isLoggedToday ? 'check-bold' : 'needle'}
@@ -78,7 +78,7 @@ export function UnknownCountdownCard({ regimen }) {
 	return (
 		<ShotCard
 			regimen={regimen}
-			headline="No countdown"
+			headline="Not known"
 			detail="Your last shot couldn’t be loaded"
 			filledCount={0}
 			icon="help"

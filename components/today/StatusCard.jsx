@@ -24,7 +24,7 @@ export default function StatusCard({ caption, headline, detail, renderRing, chil
 						className={twMerge(
 							'pt-1 text-gradient-foreground',
 							isCompact && 'text-4xl',
-							isLongHeadline && 'max-w-[170px] pb-1 text-3xl',
+							isLongHeadline && 'pb-1 text-3xl',
 						)}
 					>
 						{headline}

@@ -17,8 +17,9 @@ export default function Chip({ label, icon, iconColor, isSelected, className, on
 		>
 			<View
 				className={twMerge(
-					'min-h-[38px] flex-row items-center justify-center gap-1.5 rounded-full px-3.5 py-1',
+					'min-h-[38px] flex-row items-center justify-center gap-1 rounded-full px-3.5 py-1',
 					isSelected ? 'bg-primary' : 'bg-card',
+					icon && 'pl-2.5',
 				)}
 			>
 				{icon && <Icon name={icon} color={iconColor} size={16} />}

@@ -12,7 +12,11 @@ export default function InlineError({ message, className }) {
 		return null;
 	}
 	return (
-		<View role="alert" className={twMerge('flex-row items-center gap-1.5 px-1', className)}>
+		<View
+			accessible
+			role="alert"
+			className={twMerge('flex-row items-center gap-1.5 px-1', className)}
+		>
 			<Icon name="alert-circle-outline" color="destructive" size={18} />
 			<Text variant="strong" className="shrink text-sm text-destructive">
 				{message}

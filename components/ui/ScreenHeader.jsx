@@ -6,7 +6,7 @@ import Text from './Text';
 /** `children` are the header's actions. */
 export default function ScreenHeader({ title, caption, onBack, children }) {
 	return (
-		<View className="min-h-11 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+		<View className="min-h-11 flex-row flex-wrap content-center items-center gap-x-2 gap-y-1">
 			{onBack && (
 				<IconButton
 					icon="chevron-left"

@@ -58,7 +58,7 @@ export default function ToastHost({ toast }) {
 
 	useEffect(() => {
 		if (toast) {
-			Toast.show({ props: { toast } });
+			Toast.show({ position: toast.position, props: { toast } });
 		} else {
 			Toast.hide();
 		}
@@ -69,6 +69,7 @@ export default function ToastHost({ toast }) {
 			config={TOAST_CONFIG}
 			type="message"
 			position="bottom"
+			topOffset={insets.top + 12}
 			bottomOffset={insets.bottom + TAB_BAR_HEIGHT + 12}
 			visibilityTime={VISIBILITY_MILLISECONDS}
 			animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : 180 }}

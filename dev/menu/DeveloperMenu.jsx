@@ -10,8 +10,10 @@ import { useRuntime } from '@/context/RuntimeProvider';
 import { ThemeProvider } from '@/context/ThemeProvider';
 
 import BillingPanel from '../panels/BillingPanel';
+import HealthPanel from '../panels/HealthPanel';
 import NotificationsPanel from '../panels/NotificationsPanel';
 import SampleDataPanel from '../panels/SampleDataPanel';
+import WidgetPanel from '../panels/WidgetPanel';
 import WatchPanel from '../watch/WatchPanel';
 
 const PANEL_RENDERERS = {
@@ -19,6 +21,12 @@ const PANEL_RENDERERS = {
 	Data: (runtime, closeMenu) => <SampleDataPanel runtime={runtime} onLoaded={closeMenu} />,
 	Alerts: (runtime, closeMenu) => <NotificationsPanel runtime={runtime} onResponded={closeMenu} />,
 	Watch: ({ services }) => <WatchPanel watchBridge={services.watchBridge} />,
+	Health: ({ services, sync }) => (
+		<HealthPanel healthStore={services.healthStore} onChange={sync.runAll} />
+	),
+	Widgets: ({ services }) => (
+		<WidgetPanel widgetPublisher={services.widgetPublisher} liveTimer={services.liveTimer} />
+	),
 };
 
 const insets = initialWindowMetrics?.insets ?? { top: 0, bottom: 0 };

@@ -36,7 +36,7 @@ export const TODAY_STATES = {
 	'today-long-name': { seed: LONG_TEXT_SEED, now: '2027-01-24T09:00:00Z', text: 'Overdue 13 days' },
 	'today-damaged': {
 		seed: { ...WEEKLY_SEED, rawValues: { 'entries:shot:2027-01': '[{"id":' } },
-		text: 'No countdown',
+		text: 'Your last shot couldn’t be loaded',
 	},
 	'today-undo': {
 		seed: WEEKLY_SEED,

@@ -1,0 +1,9 @@
+// expo-router's testing library replaces Reanimated with this mock, which lacks the hook.
+require('react-native-reanimated/mock').useReducedMotion = () => true;
+
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-haptics', () => ({
+	...jest.requireActual('expo-haptics'),
+	impactAsync: jest.fn(async () => {}),
+	notificationAsync: jest.fn(async () => {}),
+}));
