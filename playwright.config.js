@@ -24,6 +24,7 @@ module.exports = defineConfig({
 	projects: [
 		{ name: 'e2e', testMatch: '*.spec.js' },
 		{ name: 'screenshots', testMatch: 'screenshots.js' },
+		{ name: 'benchmark', testDir: './benchmarks', testMatch: 'screens.js' },
 	],
 	webServer: {
 		command: `serve --single --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${PORT} dev/dist`,

@@ -1,7 +1,7 @@
 import { useQueries, useQuery } from '@tanstack/react-query';
 
 import { QUERY_KEYS } from '@/context/queryClient';
-import { useRepositories } from '@/context/RuntimeProvider';
+import { useRepositories, useRuntime } from '@/context/RuntimeProvider';
 
 const RECORD_NAMES = ['regimen', 'settings', 'entitlement'];
 
@@ -13,11 +13,16 @@ function getRecordQueryOptions(repositories, name) {
 
 /** Loads the three records. The root layout renders no screen until they have loaded. */
 export function useRecordLoader() {
-	const repositories = useRepositories();
+	const { repositories, sync } = useRuntime();
 	const queries = useQueries({
 		queries: RECORD_NAMES.map((name) => getRecordQueryOptions(repositories, name)),
 	});
-	const reloadRecords = () => Promise.all(queries.map((query) => query.refetch()));
+
+	async function reloadRecords() {
+		await Promise.all(queries.map((query) => query.refetch()));
+		// The sync modules failed on the same storage error.
+		sync.runAll();
+	}
 
 	async function resetCorruptRecords() {
 		await Promise.allSettled(

@@ -1,4 +1,4 @@
-import { yieldToEventLoop } from '@/lib/async';
+import { createSerialQueue, yieldToEventLoop } from '@/lib/async';
 
 /**
  * Returns `requestRun`, which runs `run` soon and resolves when it has finished. Runs never overlap,
@@ -6,20 +6,18 @@ import { yieldToEventLoop } from '@/lib/async';
  * or null.
  */
 export function createSyncTask(run, onSettled) {
-	let activeRun = Promise.resolve();
+	const enqueueTask = createSerialQueue();
 	let queuedRun = null;
 
-	async function runAfterActiveRun() {
-		await activeRun;
+	async function startRun() {
 		// The screen renders a saved change before its side effects are computed.
 		await yieldToEventLoop();
 		queuedRun = null;
-		activeRun = run().then(() => onSettled(null), onSettled);
-		await activeRun;
+		await run().then(() => onSettled(null), onSettled);
 	}
 
 	return function requestRun() {
-		queuedRun ??= runAfterActiveRun();
+		queuedRun ??= enqueueTask(startRun);
 		return queuedRun;
 	};
 }

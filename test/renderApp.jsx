@@ -5,7 +5,6 @@ import { AppState } from 'react-native';
 import { createRuntime } from '@/context/runtime';
 import { RuntimeProvider } from '@/context/RuntimeProvider';
 import { createServiceFakes } from '@/dev/serviceFakes';
-import { toTimestamp } from '@/lib/dates';
 import { sortOldestFirst } from '@/lib/entries';
 
 import DateTimePickerFake from './DateTimePicker.fake';
@@ -14,9 +13,6 @@ import { createNotifierFake } from './notifier.fake';
 import { createSeededStore } from './seedStorage';
 
 export const FRIDAY_MORNING = '2027-01-08T09:30';
-
-/** Converts a local 'yyyy-MM-ddTHH:mm' to a timestamp, so that tests pass in every time zone. */
-export const toLocalTimestamp = (localTime) => toTimestamp(new Date(localTime));
 
 let runningApp = null;
 const appStateListeners = new Set();

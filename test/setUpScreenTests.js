@@ -7,3 +7,12 @@ jest.mock('expo-haptics', () => ({
 	impactAsync: jest.fn(async () => {}),
 	notificationAsync: jest.fn(async () => {}),
 }));
+
+beforeEach(() => {
+	jest.clearAllMocks();
+	// The app reports each handled failure as a warning, and many tests cause one.
+	jest.spyOn(console, 'warn').mockImplementation(() => {});
+	jest.spyOn(console, 'error');
+});
+
+afterEach(() => expect(console.error).not.toHaveBeenCalled());

@@ -1,15 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildShot, FREE_ENTITLEMENT } from '../builders';
-import {
-	openTab,
-	pressButton,
-	renderApp,
-	runAction,
-	selectRadio,
-	toLocalTimestamp,
-	typeText,
-} from '../renderApp';
+import { openTab, pressButton, renderApp, runAction, selectRadio, typeText } from '../renderApp';
+import { toLocalTimestamp } from '../time';
 
 const TWO_SHOTS = [
 	buildShot(toLocalTimestamp('2026-12-28T08:00'), { site: 'abdomen_left' }),

@@ -154,6 +154,17 @@ describe('Android prebuild', () => {
 		});
 	}
 
+	test('lets only launchers read the widget images', () => {
+		const provider = getApplication().provider.find(({ $ }) =>
+			$['android:name'].endsWith('RNWidgetImageProvider'),
+		);
+		assert.equal(provider.$['android:exported'], 'false');
+		assert.match(
+			readFile('app/src/main/java/app/weektide/MainApplication.kt'),
+			/CATEGORY_HOME[^}]*grantUriPermission/,
+		);
+	});
+
 	test('bundles the widget fonts', () => {
 		assert.deepEqual(fs.readdirSync(path.join(androidDirectory, 'app/src/main/assets/fonts')), [
 			'Figtree_400Regular.ttf',
