@@ -31,7 +31,7 @@ export function createDatabase(keyValueStore) {
 			return;
 		}
 		await store.write(STORAGE_KEYS.dataDeletedAt, deletedAt);
-		await store.removeMany([...(await store.listKeys())].filter(isUserDataKey));
+		await store.removeMany((await store.listKeys()).filter(isUserDataKey));
 		await store.removeMany([STORAGE_KEYS.pendingDeletion]);
 		invalidationEmitter.emit();
 	}

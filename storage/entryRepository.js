@@ -4,7 +4,8 @@ import { getEntryLocator, getLatestEntry, isTombstone, toTombstone } from '@/lib
 
 import { findChanges, getNextUpdatedAt, writeChanges } from './entryWriter';
 import { EntryNotFoundError } from './errors';
-import { findRow, isPointer, listPartitions, readPartitions } from './partitions';
+import { listPartitionMonths, listPartitions } from './partitionIndex';
+import { findRow, isPointer, readPartitions } from './partitions';
 
 const isActiveEntry = (row) => !isPointer(row) && !isTombstone(row);
 
@@ -98,10 +99,7 @@ export function createEntryRepository(database) {
 
 		/** Returns the months that have a partition of one of `kinds`, oldest first. */
 		listMonths: (kinds = ENTRY_KINDS) =>
-			database.runExclusive(async (store) => {
-				const partitions = await listPartitions(store, kinds);
-				return [...new Set(partitions.map(({ month }) => month))].sort();
-			}),
+			database.runExclusive((store) => listPartitionMonths(store, kinds)),
 
 		/**
 		 * Returns `{ entries, damagedPartitions }` for `kinds` in `months` (default: all), unordered.
@@ -109,11 +107,7 @@ export function createEntryRepository(database) {
 		 */
 		readEntries: ({ kinds = ENTRY_KINDS, months, shouldIncludeTombstones = false } = {}) =>
 			database.runExclusive(async (store) => {
-				const allPartitions = await listPartitions(store, kinds);
-				const partitions = await readPartitions(
-					store,
-					allPartitions.filter(({ month }) => !months || months.includes(month)),
-				);
+				const partitions = await readPartitions(store, await listPartitions(store, kinds, months));
 				const isIncluded = shouldIncludeTombstones ? (row) => !isPointer(row) : isActiveEntry;
 				return {
 					entries: partitions.flatMap(({ rows }) => rows.filter(isIncluded)),
@@ -127,8 +121,7 @@ export function createEntryRepository(database) {
 		readLatestEntry: (kind) =>
 			database.runExclusive(async (store) => {
 				const partitions = await listPartitions(store, [kind]);
-				partitions.sort((first, second) => (first.month < second.month ? 1 : -1));
-				for (const partition of partitions) {
+				for (const partition of partitions.reverse()) {
 					const [{ rows, isCorrupt }] = await readPartitions(store, [partition]);
 					const latestEntry = getLatestEntry(rows.filter(isActiveEntry));
 					if (latestEntry || isCorrupt) {

@@ -18,8 +18,9 @@ export function createJsonStore(keyValueStore) {
 		}
 	}
 
+	/** Returns the stored keys: the same array until a key is added or removed. */
 	async function listKeys() {
-		storedKeys ??= new Set(await keyValueStore.getAllKeys());
+		storedKeys ??= await keyValueStore.getAllKeys();
 		return storedKeys;
 	}
 
@@ -58,7 +59,9 @@ export function createJsonStore(keyValueStore) {
 
 	async function writeText(key, text) {
 		await runWrite([key], () => keyValueStore.setItem(key, text));
-		storedKeys?.add(key);
+		if (storedKeys && !storedKeys.includes(key)) {
+			storedKeys = [...storedKeys, key];
+		}
 	}
 
 	/** Stores `value`. A corrupt value that was read from `key` is quarantined first. */
@@ -76,10 +79,8 @@ export function createJsonStore(keyValueStore) {
 			return;
 		}
 		await runWrite(keys, () => keyValueStore.multiRemove(keys));
-		for (const key of keys) {
-			cache.delete(key);
-			storedKeys?.delete(key);
-		}
+		keys.forEach((key) => cache.delete(key));
+		storedKeys = null;
 	}
 
 	return { listKeys, readMany, read, write, removeMany };

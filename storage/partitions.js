@@ -3,7 +3,7 @@ import { SITES } from '@/constants/sites';
 import { SYMPTOM_LABELS } from '@/constants/symptoms';
 import { getEntryLocator, getEntryTime, isTombstone } from '@/lib/entries';
 
-import { getPartitionKey, parsePartitionKey, parseQuarantineKey, STORAGE_KEYS } from './keys';
+import { getPartitionKey, STORAGE_KEYS } from './keys';
 
 // A partition is an array of rows. A row is an entry, a tombstone, or the pointer
 // `{ id, movedTo: month }` that replaces an entry whose month was edited.
@@ -43,18 +43,6 @@ function parseRows(rows) {
 		throw new TypeError('A partition must be an array of entry, tombstone and pointer rows');
 	}
 	return rows;
-}
-
-/** Returns `{ kind, month, isQuarantined }` for each stored partition of `kinds`. */
-export async function listPartitions(store, kinds) {
-	const keys = [...(await store.listKeys())];
-	const quarantinedKeys = new Set(keys.map(parseQuarantineKey));
-	return keys.flatMap((key) => {
-		const partition = parsePartitionKey(key);
-		return partition && kinds.includes(partition.kind)
-			? [{ ...partition, isQuarantined: quarantinedKeys.has(key) }]
-			: [];
-	});
 }
 
 /** Returns each of `partitions` with `rows` and `isCorrupt`. A corrupt partition has no rows. */
