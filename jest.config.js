@@ -36,6 +36,7 @@ function createPlatformProject(platform) {
 module.exports = {
 	testTimeout: 120_000,
 	watchman: false,
+	globalSetup: '<rootDir>/test/compileStyles.js',
 	projects: [
 		{
 			...sharedConfig,

@@ -57,7 +57,9 @@ export function connectQueryClient(queryClient, repositories) {
 			invalidateEntryQueries(queryClient, changes),
 		),
 		repositories.database.subscribeToInvalidation(() => {
-			queryClient.resetQueries({ queryKey: ['entries'] });
+			// A screen that opens later must not show the deleted entries while it reloads.
+			queryClient.removeQueries({ queryKey: ['entries'], type: 'inactive' });
+			queryClient.invalidateQueries({ queryKey: ['entries'] });
 			queryClient.invalidateQueries({ queryKey: QUERY_KEYS.regimen });
 			queryClient.invalidateQueries({ queryKey: QUERY_KEYS.settings });
 		}),

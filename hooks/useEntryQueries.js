@@ -58,3 +58,12 @@ export function useEntryForEditing(locator) {
 		gcTime: 0,
 	});
 }
+
+/** Loads the months that have entries of `kinds`, newest first. */
+export function useEntryMonths(kinds) {
+	const { entryRepository } = useRepositories();
+	return useQuery({
+		queryKey: getEntryQueryKey({ name: 'months', kinds }),
+		queryFn: async () => (await entryRepository.listMonths(kinds)).reverse(),
+	});
+}

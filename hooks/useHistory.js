@@ -1,4 +1,4 @@
-import { useQueries, useQuery } from '@tanstack/react-query';
+import { useQueries } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
@@ -6,17 +6,10 @@ import { getEntryQueryKey } from '@/context/queryClient';
 import { useRepositories } from '@/context/RuntimeProvider';
 import { buildHistoryRows } from '@/lib/historyRows';
 
+import { useEntryMonths } from './useEntryQueries';
+
 // Further months load until the list has enough rows to scroll.
 const MIN_ROW_COUNT = 20;
-
-/** Loads the months that have entries of `kinds`, newest first. */
-export function useEntryMonths(kinds) {
-	const { entryRepository } = useRepositories();
-	return useQuery({
-		queryKey: getEntryQueryKey({ name: 'months', kinds }),
-		queryFn: async () => (await entryRepository.listMonths(kinds)).reverse(),
-	});
-}
 
 function combinePages(pageQueries) {
 	const firstMissingIndex = pageQueries.findIndex((query) => !query.data || query.isError);

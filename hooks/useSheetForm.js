@@ -37,7 +37,8 @@ export function useSheetForm({ schema, defaultValues, textFieldName, saveValues,
 
 	/** Runs `leaveSheet` without the discard question, and ignores any later submit. */
 	function finishForm(leaveSheet) {
-		if (!isFinishedRef.current) {
+		// The user can swipe the sheet away while a save is in progress.
+		if (!isFinishedRef.current && navigation.isFocused()) {
 			isFinishedRef.current = true;
 			leaveSheet();
 		}

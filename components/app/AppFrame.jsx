@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
 import { useEffect, useMemo } from 'react';
+import { Appearance } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { OverlayHost } from '@/components/ui/OverlayHost';
@@ -23,6 +24,8 @@ export default function AppFrame({ themeName, children }) {
 	const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
 
 	useEffect(() => {
+		// The keyboard, pickers and share sheet follow the theme. A browser has no such setting.
+		Appearance.setColorScheme?.(theme.colorScheme);
 		SystemUI.setBackgroundColorAsync(theme.background);
 		SplashScreen.hide();
 	}, [theme]);

@@ -49,11 +49,11 @@ export default function AmountField({ control, kind, unit, shouldAutoFocus }) {
 							selectTextOnFocus
 							allowFontScaling={false}
 							placeholder="0"
-							placeholderTextColor={colors.bodyMapRegion}
+
 							selectionColor={colors.primary}
 							value={field.value}
 							onChangeText={field.onChange}
-							className="h-[72px] min-w-11 shrink p-0 font-display text-[52px] text-foreground outline-none"
+							className="h-[72px] min-w-11 shrink p-0 font-display text-[52px] text-foreground outline-none placeholder:text-muted-foreground"
 							style={{ width: digitCount * DIGIT_WIDTH + separatorWidth + 4, textAlign: 'center' }}
 						/>
 						<Text

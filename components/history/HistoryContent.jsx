@@ -7,8 +7,8 @@ import ProgressBar from '@/components/ui/ProgressBar';
 import { ScreenContainer } from '@/components/ui/Screen';
 import ScreenHeader from '@/components/ui/ScreenHeader';
 import { ENTRY_KINDS } from '@/constants/entryKinds';
+import { useEntryMonths } from '@/hooks/useEntryQueries';
 import { useCsvExport } from '@/hooks/useExports';
-import { useEntryMonths } from '@/hooks/useHistory';
 import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 import { useProNavigation } from '@/hooks/useProNavigation';
 

@@ -1,7 +1,7 @@
 import Chip from '@/components/ui/Chip';
 import ChipRow from '@/components/ui/ChipRow';
 import { ENTRY_KIND_DETAILS, ENTRY_KINDS } from '@/constants/entryKinds';
-import { useEntryMonths } from '@/hooks/useHistory';
+import { useEntryMonths } from '@/hooks/useEntryQueries';
 import { useRegimen } from '@/hooks/useRecords';
 
 /** `value` is an entry kind, or null for all. */

@@ -46,7 +46,7 @@ export default function DailyPillSection({ regimen }) {
 			{runningPill?.source === 'phone' && (
 				<NotificationsOffNotice description="No alert will arrive when the timer ends" />
 			)}
-			{pills.length > 0 && <LoggingPausedNotice description="Nothing has been deleted." />}
+			<LoggingPausedNotice />
 			<DamagedPartitionsNotice partitions={corruptPartitions} />
 		</>
 	);

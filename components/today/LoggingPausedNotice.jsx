@@ -1,10 +1,12 @@
 import Notice from '@/components/ui/Notice';
+import { ENTRY_KINDS } from '@/constants/entryKinds';
 import { openPaywall } from '@/hooks/navigation';
+import { useEntryMonths } from '@/hooks/useEntryQueries';
 import { useHasPro } from '@/hooks/useProAccess';
 
-/** Tells a user who has entries but no Pro access why logging is unavailable. */
-export default function LoggingPausedNotice({ description }) {
-	if (useHasPro()) {
+function NoticeForExistingLog({ description }) {
+	const hasEntries = useEntryMonths(ENTRY_KINDS).data?.length > 0;
+	if (!hasEntries) {
 		return null;
 	}
 	return (
@@ -14,5 +16,13 @@ export default function LoggingPausedNotice({ description }) {
 			description={description}
 			onPress={openPaywall}
 		/>
+	);
+}
+
+/** Tells a user who has entries but no Pro access why logging is unavailable. */
+export default function LoggingPausedNotice({ hasCountdown = false }) {
+	const countdownText = hasCountdown ? 'The countdown runs from your last logged shot. ' : '';
+	return useHasPro() ? null : (
+		<NoticeForExistingLog description={`${countdownText}Nothing has been deleted.`} />
 	);
 }

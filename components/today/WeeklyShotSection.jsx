@@ -38,9 +38,7 @@ export default function WeeklyShotSection({ regimen }) {
 		<>
 			<CountdownCard regimen={regimen} lastShot={lastShot} />
 			<OffScheduleQuestion shotWeekday={regimen.shotWeekday} lastShot={lastShot} />
-			{lastShot && (
-				<LoggingPausedNotice description="The countdown runs from your last logged shot. Nothing has been deleted." />
-			)}
+			<LoggingPausedNotice hasCountdown={lastShot !== null} />
 			{damageNotice}
 			<SuggestedSiteCard suggestedSite={suggestSite(shots)} lastShot={lastShot} />
 		</>

@@ -30,7 +30,11 @@ export default function ConfirmationDialog({
 			<AlertDialog.Portal hostName={topHostName}>
 				<AlertDialog.Overlay asChild>
 					{/* A browser renders the portal outside the ThemeProvider's view. */}
-					<View style={variableStyle} className="absolute inset-0 bg-black/60 web:fixed">
+					<View
+						accessibilityViewIsModal
+						style={variableStyle}
+						className="absolute inset-0 bg-black/60 web:fixed"
+					>
 						<KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
 							<ScrollView
 								keyboardShouldPersistTaps="handled"

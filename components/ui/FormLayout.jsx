@@ -8,6 +8,8 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useKeyboardScroll } from '@/hooks/useKeyboardScroll';
+
 const MIN_BOTTOM_PADDING = 16;
 const FOOTER_KEYBOARD_GAP = 12;
 
@@ -16,6 +18,7 @@ export default function FormLayout({ header, footer, children }) {
 	const insets = useSafeAreaInsets();
 	const { height: windowHeight } = useWindowDimensions();
 	const [layoutHeight, setLayoutHeight] = useState(windowHeight);
+	const keyboardScrollProps = useKeyboardScroll();
 	const bottomPadding = Math.max(insets.bottom, MIN_BOTTOM_PADDING);
 	// KeyboardAvoidingView measures itself against its parent, and an iOS sheet starts lower.
 	const sheetTop = Platform.OS === 'ios' ? windowHeight - layoutHeight : 0;
@@ -32,6 +35,7 @@ export default function FormLayout({ header, footer, children }) {
 			>
 				{header}
 				<ScrollView
+					{...keyboardScrollProps}
 					tabIndex={Platform.OS === 'web' ? 0 : undefined}
 					keyboardShouldPersistTaps="handled"
 					keyboardDismissMode="interactive"

@@ -18,7 +18,7 @@ export default function TextField({ label, errorMessage, className, ...props }) 
 			<TextInput
 				aria-label={label}
 				maxFontSizeMultiplier={2}
-				placeholderTextColor={colors.mutedForeground}
+
 				selectionColor={colors.primary}
 				onFocus={() => setIsFocused(true)}
 				onBlur={() => setIsFocused(false)}
