@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import Button from '@/components/ui/Button';
+import DeferredMount from '@/components/ui/DeferredMount';
 import IconButton from '@/components/ui/IconButton';
 import ProgressBar from '@/components/ui/ProgressBar';
 import { ScreenContainer } from '@/components/ui/Screen';
@@ -49,11 +50,13 @@ export default function HistoryContent() {
 				{hasEntries && <HistoryFilter value={filterKind} onChange={setFilterKind} />}
 				{progress !== null && <ProgressBar label="Preparing your CSV" progress={progress} />}
 			</View>
-			<HistoryList
-				key={filterKind}
-				filterKind={filterKind}
-				onClearFilter={() => setFilterKind(null)}
-			/>
+			<DeferredMount>
+				<HistoryList
+					key={filterKind}
+					filterKind={filterKind}
+					onClearFilter={() => setFilterKind(null)}
+				/>
+			</DeferredMount>
 		</ScreenContainer>
 	);
 }

@@ -1,4 +1,4 @@
-import { useCallback, useRef } from 'react';
+import { useCallback, useDeferredValue, useRef } from 'react';
 import { FlatList, View } from 'react-native';
 
 import DamagedPartitionsNotice from '@/components/app/DamagedPartitionsNotice';
@@ -47,6 +47,8 @@ function ListFooter({ history, filterKind, onClearFilter }) {
 
 export default function HistoryList({ filterKind, onClearFilter }) {
 	const history = useHistory(filterKind ? [filterKind] : ENTRY_KINDS);
+	// Rows render in an interruptible pass, so that a tap or a scroll does not wait for them.
+	const rows = useDeferredValue(history.rows);
 	const { weightUnit } = useSettings();
 	const { deleteWithUndo } = useEntryFeedback();
 	const openRowRef = useRef(null);
@@ -78,11 +80,11 @@ export default function HistoryList({ filterKind, onClearFilter }) {
 	return (
 		<FlatList
 			testID="history-list"
-			data={history.rows}
+			data={rows}
 			renderItem={renderRow}
 			initialNumToRender={12}
 			windowSize={7}
-			onEndReached={history.loadMore}
+			onEndReached={() => rows === history.rows && history.loadMore()}
 			contentContainerClassName="grow px-5 pb-5"
 			ListHeaderComponent={<DamagedPartitionsNotice partitions={history.damagedPartitions} />}
 			ListFooterComponentStyle={{ flexGrow: 1 }}

@@ -1,6 +1,7 @@
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
 
 import DamagedPartitionsNotice from '@/components/app/DamagedPartitionsNotice';
+import DeferredMount from '@/components/ui/DeferredMount';
 import EmptyState from '@/components/ui/EmptyState';
 import QueryContent from '@/components/ui/QueryContent';
 import Screen from '@/components/ui/Screen';
@@ -39,12 +40,12 @@ function Charts({ trends: { period, weightPoints, shotDates, sideEffects, protei
 	}
 	// The key clears each chart's touched value when the range changes.
 	return (
-		<Fragment key={period.startDate}>
+		<DeferredMount key={period.startDate}>
 			<WeightTrend points={weightPoints} shotDates={shotDates} period={period} />
 			<SideEffectTrend trend={sideEffects} period={period} />
 			<IntakeTrend kind="protein" trend={protein} period={period} />
 			<IntakeTrend kind="water" trend={water} period={period} />
-		</Fragment>
+		</DeferredMount>
 	);
 }
 

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { goBack } from '@/hooks/navigation';
 import { useSheetTopInset } from '@/hooks/useSheetTopInset';
 
+import DeferredMount from './DeferredMount';
 import FormLayout from './FormLayout';
 import IconButton from './IconButton';
 import { SheetOverlayHost } from './OverlayHost';
@@ -22,7 +23,7 @@ export default function SheetFrame({ title, footer, children }) {
 	return (
 		<SheetOverlayHost>
 			<FormLayout header={header} footer={footer}>
-				{children}
+				<DeferredMount>{children}</DeferredMount>
 			</FormLayout>
 		</SheetOverlayHost>
 	);

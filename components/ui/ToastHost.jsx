@@ -14,7 +14,7 @@ import Text from './Text';
 const VISIBILITY_MILLISECONDS = 6000;
 const TONE_ICONS = { success: 'check-circle', error: 'alert-circle' };
 
-function ToastContent({ toast: { message, tone, onUndo } }) {
+function ToastContent({ toast: { message, tone, position, onUndo } }) {
 	const { hideToast } = useOverlays();
 
 	function undoAction() {
@@ -26,7 +26,8 @@ function ToastContent({ toast: { message, tone, onUndo } }) {
 		<View className="pointer-events-box-none w-full px-5">
 			<View
 				role="status"
-				className="min-h-[52px] flex-row items-center gap-2.5 rounded-[18px] bg-foreground px-4"
+				// At the top it is tall enough to cover the screen's title completely.
+				className={`flex-row items-center gap-2.5 rounded-[18px] bg-foreground px-4 ${position === 'top' ? 'min-h-[68px]' : 'min-h-[52px]'}`}
 			>
 				{TONE_ICONS[tone] && <Icon name={TONE_ICONS[tone]} color="background" size={20} />}
 				<Text className="flex-1 py-3 text-background">{message}</Text>
@@ -69,7 +70,7 @@ export default function ToastHost({ toast }) {
 			config={TOAST_CONFIG}
 			type="message"
 			position="bottom"
-			topOffset={insets.top + 12}
+			topOffset={insets.top + 4}
 			bottomOffset={insets.bottom + TAB_BAR_HEIGHT + 12}
 			visibilityTime={VISIBILITY_MILLISECONDS}
 			animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : 180 }}

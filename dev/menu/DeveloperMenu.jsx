@@ -3,7 +3,6 @@ import { Pressable, ScrollView, View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 
 import Chip from '@/components/ui/Chip';
-import ChipRow from '@/components/ui/ChipRow';
 import IconButton from '@/components/ui/IconButton';
 import Text from '@/components/ui/Text';
 import { useRuntime } from '@/context/RuntimeProvider';
@@ -64,7 +63,7 @@ export default function DeveloperMenu() {
 						onPress={closeMenu}
 					/>
 				</View>
-				<ChipRow role="radiogroup" aria-label="Panel">
+				<View role="radiogroup" aria-label="Panel" className="flex-row flex-wrap gap-x-2">
 					{Object.keys(PANEL_RENDERERS).map((name) => (
 						<Chip
 							key={name}
@@ -73,7 +72,7 @@ export default function DeveloperMenu() {
 							onPress={() => setPanelName(name)}
 						/>
 					))}
-				</ChipRow>
+				</View>
 			</View>
 			<ScrollView contentContainerClassName="gap-3 px-5">
 				{PANEL_RENDERERS[panelName](runtime, closeMenu)}

@@ -20,7 +20,7 @@ export default function LiveActivityPreview({ timer }) {
 	const isDone = remainingSeconds === 0;
 	const { title, subtitle } = isDone ? done : running;
 	const countdown = formatDuration(remainingSeconds);
-	const elapsedPercent = 100 * (1 - remainingSeconds / PILL_TIMER_SECONDS);
+	const remainingPercent = (100 * remainingSeconds) / PILL_TIMER_SECONDS;
 	return (
 		<ThemeProvider themeName={timer.themeName} className="gap-3">
 			<GradientSurface
@@ -50,7 +50,7 @@ export default function LiveActivityPreview({ timer }) {
 				<View className="h-1.5 overflow-hidden rounded-full bg-white/25">
 					<View
 						className="h-full rounded-full bg-gradient-foreground"
-						style={{ width: `${elapsedPercent}%` }}
+						style={{ width: `${remainingPercent}%` }}
 					/>
 				</View>
 			</GradientSurface>

@@ -59,9 +59,9 @@ export default function PillTimerActivity(props, environment) {
 	function renderProgress(color) {
 		const modifiers = [progressViewStyle('linear'), tint(color), labelsHidden()];
 		return isDone ? (
-			<ProgressView value={1} modifiers={modifiers} />
+			<ProgressView value={0} modifiers={modifiers} />
 		) : (
-			<ProgressView timerInterval={timerInterval} countsDown={false} modifiers={modifiers} />
+			<ProgressView timerInterval={timerInterval} countsDown modifiers={modifiers} />
 		);
 	}
 
