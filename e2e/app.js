@@ -90,17 +90,24 @@ export async function openDeveloperPanel(page, panelName) {
 	await selectRadio(page, panelName);
 }
 
-/** Makes each later IndexedDB `method` ('get' or 'put') throw, or with `shouldHang` never finish. */
-export function breakStorage(page, method, { shouldHang = false } = {}) {
+/**
+ * Makes each later IndexedDB `method` ('get' or 'put') throw for keys that start with `keyPrefix`, or
+ * with `shouldHang` never finish.
+ */
+export function breakStorage(page, { method, keyPrefix, shouldHang = false }) {
 	return page.evaluate(
-		([methodName, isHanging]) => {
-			IDBObjectStore.prototype[methodName] = () => {
-				if (isHanging) {
+		(fault) => {
+			const originalMethod = IDBObjectStore.prototype[fault.method];
+			IDBObjectStore.prototype[fault.method] = function callUnlessBroken(...callArguments) {
+				if (!callArguments.at(-1).startsWith(fault.keyPrefix)) {
+					return originalMethod.apply(this, callArguments);
+				}
+				if (fault.shouldHang) {
 					return {};
 				}
-				throw new Error(`IDBObjectStore.${methodName} is disabled by the test`);
+				throw new Error(`IDBObjectStore.${fault.method} is disabled by the test`);
 			};
 		},
-		[method, shouldHang],
+		{ method, keyPrefix, shouldHang },
 	);
 }

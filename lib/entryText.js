@@ -11,7 +11,7 @@ const SEPARATOR = ' · ';
 const joinParts = (parts) => parts.filter(Boolean).join(SEPARATOR);
 
 /** Formats `symptoms` as "Nausea, fatigue". */
-export function formatSymptoms(symptoms) {
+function formatSymptoms(symptoms) {
 	const text = symptoms.map(({ kind }) => SYMPTOM_LABELS[kind].toLowerCase()).join(', ');
 	return `${text[0].toUpperCase()}${text.slice(1)}`;
 }

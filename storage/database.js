@@ -6,7 +6,7 @@ import { createJsonStore } from './jsonStore';
 import { isUserDataKey, STORAGE_KEYS } from './keys';
 import { finishPendingMove } from './partitions';
 
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 
 /** Serializes all access to `keyValueStore` and completes interrupted multi-key writes. */
 export function createDatabase(keyValueStore) {

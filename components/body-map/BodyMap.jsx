@@ -13,18 +13,22 @@ import { formatDate } from '@/lib/format';
 import { getLastShotBySite } from '@/lib/siteRotation';
 
 import BodyFigure from './BodyFigure';
-import SiteLabel, { LABEL_MARGIN, LABEL_WIDTH } from './SiteLabel';
+import SiteLabel from './SiteLabel';
 
 const MAX_SCALE = 0.86;
 // Half of the figure's width at the height of the labels, in figure units.
 const FIGURE_HALF_SPAN = 92;
+const MIN_REGULAR_MAP_WIDTH = 320;
+const REGULAR_LABEL_FRAME = { width: 76, margin: 8 };
+const COMPACT_LABEL_FRAME = { width: 68, margin: 4 };
 const TARGET_WIDTH = 44;
 const TARGET_HEIGHT = 60;
 
 function getLayout(width) {
+	const labelFrame = width < MIN_REGULAR_MAP_WIDTH ? COMPACT_LABEL_FRAME : REGULAR_LABEL_FRAME;
 	const scale = Math.min(
 		MAX_SCALE,
-		(width / 2 - LABEL_WIDTH - LABEL_MARGIN / 2) / FIGURE_HALF_SPAN,
+		(width / 2 - labelFrame.width - labelFrame.margin / 2) / FIGURE_HALF_SPAN,
 	);
 	const figureLeft = (width - FIGURE_WIDTH * scale) / 2;
 	const anchors = Object.entries(REGIONS).map(([site, { area, side, x, y }]) => ({
@@ -34,7 +38,7 @@ function getLayout(width) {
 		x: figureLeft + x * scale,
 		y: y * scale,
 	}));
-	return { scale, height: FIGURE_HEIGHT * scale, anchors };
+	return { scale, height: FIGURE_HEIGHT * scale, anchors, labelFrame };
 }
 
 /**
@@ -45,7 +49,7 @@ export default function BodyMap({ shots, suggestedSite, selectedSite, onPressSit
 	const { colors } = useTheme();
 	const now = useNow();
 	const [width, setWidth] = useState(useWindowDimensions().width - 2 * SCREEN_PADDING);
-	const { scale, height, anchors } = getLayout(width);
+	const { scale, height, anchors, labelFrame } = getLayout(width);
 	const lastShotBySite = getLastShotBySite(shots);
 	const lastSite = getLatestEntry(shots)?.site;
 	const highlightedSite = selectedSite ?? suggestedSite;
@@ -84,6 +88,7 @@ export default function BodyMap({ shots, suggestedSite, selectedSite, onPressSit
 				dateText={dateText}
 				centerY={y}
 				mapHeight={height}
+				frame={labelFrame}
 				isHighlighted={site === highlightedSite}
 				isOutlined={site === suggestedSite}
 				onPress={() => onPressSite(site)}
@@ -111,7 +116,7 @@ export default function BodyMap({ shots, suggestedSite, selectedSite, onPressSit
 					{anchors.map(({ site, side, x, y }) => (
 						<Line
 							key={site}
-							x1={side === 'left' ? LABEL_WIDTH : width - LABEL_WIDTH}
+							x1={side === 'left' ? labelFrame.width : width - labelFrame.width}
 							x2={x + (side === 'left' ? -10 : 10)}
 							y1={y}
 							y2={y}

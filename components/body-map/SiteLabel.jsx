@@ -3,18 +3,17 @@ import { twMerge } from 'tailwind-merge';
 
 import Text from '@/components/ui/Text';
 
-export const LABEL_WIDTH = 76;
-export const LABEL_MARGIN = 8;
 const LABEL_HEIGHT = 46;
-const MAX_FONT_SCALE = 1.15;
+const MAX_FONT_SCALE = 1.1;
 
-/** A site's area and last-used date, at the edge of the body map. */
+/** A site's area and last-used date, `frame.margin` from the edge of the body map. */
 export default function SiteLabel({
 	area,
 	side,
 	dateText,
 	centerY,
 	mapHeight,
+	frame,
 	isHighlighted,
 	isOutlined,
 	role,
@@ -35,9 +34,9 @@ export default function SiteLabel({
 				isHighlighted && 'border-primary bg-primary',
 			)}
 			style={{
-				width: LABEL_WIDTH,
+				width: frame.width,
 				minHeight: LABEL_HEIGHT,
-				[side]: LABEL_MARGIN,
+				[side]: frame.margin,
 				...verticalPosition,
 			}}
 			{...props}

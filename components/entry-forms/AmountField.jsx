@@ -7,6 +7,7 @@ import IconButton from '@/components/ui/IconButton';
 import InlineError from '@/components/ui/InlineError';
 import Text from '@/components/ui/Text';
 import { useTheme } from '@/context/ThemeProvider';
+import { useIsCompactWidth } from '@/hooks/useWindowSizeClass';
 import { formatAmountInput, stepAmount } from '@/lib/amount';
 import { formatNumber } from '@/lib/format';
 import { getDisplayRange } from '@/lib/units';
@@ -15,15 +16,20 @@ import { formatRangeMessage } from '@/schemas/forms';
 const STEPS = { protein: 5, water: 50, weight: 0.1 };
 const PRESETS = { protein: [10, 20, 30, 40], water: [250, 330, 500, 750], weight: [] };
 
-// A TextInput does not size itself to its text. This is the display font's widest digit.
-const DIGIT_WIDTH = 34;
+// The width of the display font's widest digit, relative to its size.
+const DIGIT_WIDTH_RATIO = 0.66;
+
+/** A TextInput does not size itself to its text. A decimal separator is half a digit wide. */
+function getInputStyle(text, fontSize) {
+	const digitCount = Math.max(text.length, 1) - (/[.,]/.test(text) ? 0.5 : 0);
+	return { fontSize, width: digitCount * fontSize * DIGIT_WIDTH_RATIO + 4, textAlign: 'center' };
+}
 
 /** Edits the form's `amount` field, as text in `unit`. */
 export default function AmountField({ control, kind, unit, shouldAutoFocus }) {
 	const { colors } = useTheme();
 	const { field, fieldState } = useController({ control, name: 'amount' });
-	const digitCount = Math.max(field.value.replace(/[.,]/, '').length, 1);
-	const separatorWidth = /[.,]/.test(field.value) ? DIGIT_WIDTH / 2 : 0;
+	const isCompact = useIsCompactWidth();
 
 	const renderStepButton = (icon, label, step) => (
 		<IconButton
@@ -53,8 +59,8 @@ export default function AmountField({ control, kind, unit, shouldAutoFocus }) {
 							selectionColor={colors.primary}
 							value={field.value}
 							onChangeText={field.onChange}
-							className="h-[72px] min-w-11 shrink p-0 font-display text-[52px] text-foreground outline-none placeholder:text-muted-foreground"
-							style={{ width: digitCount * DIGIT_WIDTH + separatorWidth + 4, textAlign: 'center' }}
+							className="h-[72px] min-w-11 shrink p-0 font-display text-foreground outline-none placeholder:text-muted-foreground"
+							style={getInputStyle(field.value, isCompact ? 42 : 52)}
 						/>
 						<Text
 							variant="strong"
@@ -80,7 +86,7 @@ export default function AmountField({ control, kind, unit, shouldAutoFocus }) {
 						<Chip
 							key={value}
 							label={`${formatNumber(value)} ${unit}`}
-							className="grow"
+							className={isCompact ? 'grow basis-2/5' : 'grow'}
 							onPress={() => field.onChange(formatAmountInput(value))}
 						/>
 					))}

@@ -10,8 +10,8 @@ import ScreenHeader from '@/components/ui/ScreenHeader';
 import { ENTRY_KINDS } from '@/constants/entryKinds';
 import { useEntryMonths } from '@/hooks/useEntryQueries';
 import { useCsvExport } from '@/hooks/useExports';
-import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 import { useProNavigation } from '@/hooks/useProNavigation';
+import { useIsCompactWidth } from '@/hooks/useWindowSizeClass';
 
 import HistoryFilter from './HistoryFilter';
 import HistoryList from './HistoryList';
@@ -36,14 +36,24 @@ export default function HistoryContent() {
 								className="bg-card"
 								onPress={() => openProRoute('/trends')}
 							/>
-							<Button
-								variant="card"
-								size="small"
-								icon={isCompact ? undefined : 'export-variant'}
-								label="Export CSV"
-								isBusy={progress !== null}
-								onPress={startExport}
-							/>
+							{isCompact ? (
+								<IconButton
+									icon="export-variant"
+									label="Export CSV"
+									color="primary"
+									className="bg-card"
+									onPress={startExport}
+								/>
+							) : (
+								<Button
+									variant="card"
+									size="small"
+									icon="export-variant"
+									label="Export CSV"
+									isBusy={progress !== null}
+									onPress={startExport}
+								/>
+							)}
 						</>
 					)}
 				</ScreenHeader>

@@ -27,12 +27,13 @@ export default function NotificationPreview({ type, shotWeekday }) {
 		<>
 			<GradientSurface accessible className="gap-2 px-4 py-9">
 				<View className="flex-row items-center gap-3 rounded-3xl bg-card p-3.5">
-					<Image
-						aria-hidden
-						alt=""
-						source={require('../../assets/images/icon.png')}
-						style={{ width: 40, height: 40, borderRadius: 10 }}
-					/>
+					<View aria-hidden className="rounded-[10px] bg-primary p-1.5">
+						<Image
+							alt=""
+							source={require('../../assets/images/logo.png')}
+							style={{ width: 28, height: 28 }}
+						/>
+					</View>
 					<View className="flex-1">
 						<Text variant="strong">{title}</Text>
 						<Text variant="secondary">{body}</Text>

@@ -8,11 +8,10 @@ import SelectionMark from '@/components/ui/SelectionMark';
 import Text from '@/components/ui/Text';
 import { REGIMEN_TYPE_OPTIONS } from '@/constants/regimenTypes';
 import { useTheme } from '@/context/ThemeProvider';
-import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
+import { useIsCompactWidth } from '@/hooks/useWindowSizeClass';
 
-function RegimenIllustration({ type, icon }) {
+function RegimenIllustration({ type, icon, size }) {
 	const { colors } = useTheme();
-	const size = useIsCompactWidth() ? 56 : 84;
 	const ringProps = { size, strokeWidth: size / 12, color: colors.gradientForeground };
 	const iconElement = <Icon name={icon} color="gradientForeground" size={size * 0.36} />;
 	return (
@@ -31,6 +30,7 @@ function RegimenIllustration({ type, icon }) {
 }
 
 export default function RegimenTypeCards({ value, onChange }) {
+	const isCompact = useIsCompactWidth();
 	return (
 		<View role="radiogroup" aria-label="What you take" className="gap-3">
 			{REGIMEN_TYPE_OPTIONS.map(({ value: type, label, icon, description }) => (
@@ -41,9 +41,9 @@ export default function RegimenTypeCards({ value, onChange }) {
 					onPress={() => onChange(type)}
 					className={`flex-row items-center gap-4 rounded-4xl border-2 bg-card p-3 active:opacity-70 ${type === value ? 'border-primary' : 'border-card'}`}
 				>
-					<RegimenIllustration type={type} icon={icon} />
+					<RegimenIllustration type={type} icon={icon} size={isCompact ? 56 : 84} />
 					<View className="flex-1">
-						<Text variant="heading" className="pr-5">
+						<Text variant="heading" className={isCompact ? 'pr-6 text-lg' : 'pr-6'}>
 							{label}
 						</Text>
 						<Text variant="secondary" className="pr-3">

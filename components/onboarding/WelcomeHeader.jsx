@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import GradientSurface from '@/components/ui/GradientSurface';
@@ -8,14 +8,13 @@ import Icon from '@/components/ui/Icon';
 import SegmentRing from '@/components/ui/SegmentRing';
 import Text from '@/components/ui/Text';
 import { useTheme } from '@/context/ThemeProvider';
-
-const COMPACT_WINDOW_HEIGHT = 740;
+import { useIsCompactHeight } from '@/hooks/useWindowSizeClass';
 
 export default function WelcomeHeader() {
 	const { colors } = useTheme();
 	const insets = useSafeAreaInsets();
 	const isFocused = useIsFocused();
-	const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+	const isCompact = useIsCompactHeight();
 	const ringSize = isCompact ? 64 : 150;
 	return (
 		<GradientSurface className="-mx-5 rounded-b-[36px] rounded-t-none px-5">

@@ -12,10 +12,12 @@ import Text from '@/components/ui/Text';
 import { BILLING_OUTCOME_MESSAGES } from '@/constants/plans';
 import { openLegalDocument } from '@/hooks/navigation';
 import { useBillingRequests, useProducts } from '@/hooks/useBilling';
+import { useIsCompactHeight } from '@/hooks/useWindowSizeClass';
 import { describeOffer } from '@/lib/planText';
 
 import PaywallHeader from './PaywallHeader';
 import PlanList from './PlanList';
+import ProFeatureList from './ProFeatureList';
 
 function StoreUnreachable() {
 	return (
@@ -50,6 +52,7 @@ export default function PlanChooser() {
 	const { data: products, isError, isFetching, refetch } = useProducts();
 	const { purchase, restore } = useBillingRequests();
 	const [selectedId, setSelectedId] = useState('yearly');
+	const isCompact = useIsCompactHeight();
 	const product = products?.find(({ id }) => id === selectedId) ?? products?.[0];
 	const offer = product && describeOffer(product);
 	const isBusy = purchase.isPending || restore.isPending;
@@ -93,7 +96,7 @@ export default function PlanChooser() {
 
 	return (
 		<FormLayout footer={footer}>
-			<PaywallHeader />
+			<PaywallHeader isCompact={isCompact} />
 			{isError && <StoreUnreachable />}
 			{!isError && !products && <LoadingState label="Loading prices" />}
 			{product && (
@@ -104,6 +107,7 @@ export default function PlanChooser() {
 					onSelect={setSelectedId}
 				/>
 			)}
+			{isCompact && <ProFeatureList color="foreground" />}
 		</FormLayout>
 	);
 }

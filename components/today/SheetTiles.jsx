@@ -4,9 +4,9 @@ import IconCircle from '@/components/ui/IconCircle';
 import Text from '@/components/ui/Text';
 import { ENTRY_KIND_DETAILS } from '@/constants/entryKinds';
 import { useLatestWeight } from '@/hooks/useEntryQueries';
-import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 import { useSettings } from '@/hooks/useRecords';
 import { useTodaySummary } from '@/hooks/useTodaySummary';
+import { useIsCompactWidth } from '@/hooks/useWindowSizeClass';
 import { formatIntake } from '@/lib/units';
 
 function SheetTile({ kind, summary, className, onPress }) {

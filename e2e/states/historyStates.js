@@ -1,6 +1,6 @@
 import { buildIntake, DAILY_REGIMEN } from '@/test/builders';
 
-import { breakStorage, findText, openTab, pressButton, selectRadio, swipeRow } from '../app';
+import { breakStorage, openTab, pressButton, selectRadio, swipeRow } from '../app';
 import { createSampleSeed, LAPSED_SEED, LONG_TEXT_SEED, SHOTS, WEEKLY_SEED } from './seeds';
 
 const QUARTER_SEED = createSampleSeed(91);
@@ -10,6 +10,18 @@ const createHistoryState = (seed, text, act) => ({ seed, path: '/history', text,
 const createTrendsState = (seed, text, act) => ({ seed, path: '/trends', text, act });
 
 const swipeProteinRow = (page) => swipeRow(page, /^60 g, Protein/);
+
+// Today does not read this entry's month, so the read can still be made to fail.
+const OLD_ENTRY = buildIntake('protein', '2026-06-01T08:00:00Z', 30);
+
+async function openHistoryWithUnreadableEntry(page, faultOptions) {
+	await breakStorage(page, {
+		method: 'get',
+		keyPrefix: 'entries:protein:2026-06',
+		...faultOptions,
+	});
+	await openTab(page, 'History');
+}
 
 export const HISTORY_STATES = {
 	'history-list': createHistoryState(WEEKLY_SEED, 'Water · from watch'),
@@ -25,39 +37,35 @@ export const HISTORY_STATES = {
 		await swipeProteinRow(page);
 		await pressButton(page, 'Delete');
 	}),
-	'history-loading-more': createHistoryState(QUARTER_SEED, 'History', async (page) => {
-		await findText(page, 'Export CSV').waitFor();
-		await page
-			.getByRole('button', { name: /, Water, / })
-			.first()
-			.waitFor();
-		await breakStorage(page, 'get', { shouldHang: true });
-		await selectRadio(page, 'Weight');
-		await page.getByLabel('Loading entries').waitFor();
-	}),
-	'history-load-failed': {
-		seed: QUARTER_SEED,
+	'history-loading-more': {
+		seed: { entries: [OLD_ENTRY, buildIntake('water', '2027-01-08T09:12:00Z', 250)] },
 		async act(page) {
-			await findText(page, '3 days').waitFor();
-			await breakStorage(page, 'get');
-			await openTab(page, 'History');
-			await selectRadio(page, 'Weight');
-			await findText(page, 'Try again').scrollIntoViewIfNeeded();
+			await openHistoryWithUnreadableEntry(page, { shouldHang: true });
+			await page.getByLabel('Loading entries').waitFor();
 		},
+		text: '250 ml water',
+	},
+	'history-load-failed': {
+		seed: { entries: [OLD_ENTRY] },
+		act: openHistoryWithUnreadableEntry,
 		text: 'Couldn’t load your history',
 	},
 	'history-damaged': createHistoryState(
 		{ ...WEEKLY_SEED, rawValues: { 'entries:water:2027-01': '[{"id":' } },
 		/water for January 2027/,
 	),
-	'history-exporting': createHistoryState(QUARTER_SEED, 'Preparing your CSV', async (page) => {
-		await page
-			.getByRole('button', { name: /, Water, / })
-			.first()
-			.waitFor();
-		await breakStorage(page, 'get', { shouldHang: true });
-		await pressButton(page, 'Export CSV');
-	}),
+	'history-exporting': {
+		seed: { entries: [OLD_ENTRY, ...QUARTER_SEED.entries] },
+		async act(page) {
+			await openHistoryWithUnreadableEntry(page, { shouldHang: true });
+			await page
+				.getByRole('button', { name: /, Water, / })
+				.first()
+				.waitFor();
+			await pressButton(page, 'Export CSV');
+		},
+		text: 'Preparing your CSV',
+	},
 	'history-export-failed': createHistoryState(WEEKLY_SEED, /^Couldn’t export/, async (page) => {
 		await page.evaluate(() => delete URL.createObjectURL);
 		await pressButton(page, 'Export CSV');

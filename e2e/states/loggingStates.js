@@ -35,7 +35,7 @@ export const LOGGING_STATES = {
 	}),
 	'shot-save-failed': createShotState(/^Couldn’t save/, async (page) => {
 		await typeNotes(page, 'New pen');
-		await breakStorage(page, 'put');
+		await breakStorage(page, { method: 'put', keyPrefix: 'entries:' });
 		await pressButton(page, 'Save');
 	}),
 	'shot-second': createShotState(

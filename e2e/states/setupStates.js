@@ -1,4 +1,4 @@
-import { chooseFile, findText, openTab, pressButton, selectRadio } from '../app';
+import { chooseFile, findText, pressButton, selectRadio } from '../app';
 import {
 	BACKUP_TEXT,
 	createDailySeed,
@@ -162,11 +162,14 @@ export const SETUP_STATES = {
 		isThemeFixed: true,
 	},
 	'error-render': {
-		seed: WEEKLY_SEED,
+		// History formats a weight while it renders the row.
+		seed: { entries: WEEKLY_SEED.entries.filter(({ kind }) => kind === 'weight') },
 		async act(page) {
-			await findText(page, 'Quick log').waitFor();
-			await page.evaluate(() => delete Object.getPrototypeOf(new Intl.NumberFormat()).format);
-			await openTab(page, 'History');
+			await findText(page, '86.4 kg').waitFor();
+			await page.getByRole('tab', { name: 'History' }).evaluate((tab) => {
+				delete Intl.NumberFormat.prototype.format;
+				tab.click();
+			});
 		},
 		text: 'Something went wrong',
 		isThemeFixed: true,

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import * as QuickLogSectionModule from '@/components/today/QuickLogSection';
 import { SERVICE_TIMEOUT_MILLISECONDS } from '@/lib/async';
 
 import { buildIntake, buildShot, DAILY_REGIMEN, FREE_ENTITLEMENT } from '../builders';
@@ -172,6 +173,21 @@ describe('at launch', () => {
 		await renderApp({ rawValues: { schemaVersion: '2' } });
 
 		expect(screen.getByText(/Update the app/)).toBeOnTheScreen();
+	});
+
+	test('a render error offers Try again, which recovers', async () => {
+		const sectionSpy = jest.spyOn(QuickLogSectionModule, 'default').mockImplementation(() => {
+			throw new Error('Injected render error');
+		});
+		// React reports the caught error through console.error.
+		console.error.mockImplementationOnce(() => {});
+		await renderApp();
+		console.error.mockClear();
+		sectionSpy.mockRestore();
+
+		await pressButton('Try again');
+
+		expect(screen.getByText('Quick log')).toBeOnTheScreen();
 	});
 
 	test('an unknown link offers a way to Today', async () => {
