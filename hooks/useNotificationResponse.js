@@ -11,7 +11,7 @@ import { useEntryFeedback } from './useEntryFeedback';
 import { useErrorToast } from './useErrorToast';
 import { useLogShot } from './useLogShot';
 import { usePillActions } from './usePillActions';
-import { useProGate } from './useProAccess';
+import { useProGate, useRenewalCheck } from './useProAccess';
 
 /** Opens Today for a tap on a notification, and performs its "Log it" action. */
 export function useNotificationResponse() {
@@ -22,10 +22,15 @@ export function useNotificationResponse() {
 	const { showCreatedToast } = useEntryFeedback();
 	const runWithErrorToast = useErrorToast();
 	const requirePro = useProGate();
+	const checkRenewal = useRenewalCheck();
 	// A cold start can deliver one tap twice.
 	const handledIdsRef = useRef(new Set());
 
 	async function logFromReminder(notificationId) {
+		await checkRenewal();
+		if (!requirePro()) {
+			return;
+		}
 		const kind = notificationId.startsWith(NOTIFICATION_ID_PREFIXES.pillReminder) ? 'pill' : 'shot';
 		// The notification's id is the entry's id, so a tap replayed after a restart finds its entry.
 		const locator = { id: notificationId, kind, month: getMonth(toDate(new Date())) };
@@ -49,7 +54,7 @@ export function useNotificationResponse() {
 		}
 		handledIdsRef.current.add(notificationId);
 		openToday();
-		if (actionId === LOG_ACTION.id && requirePro()) {
+		if (actionId === LOG_ACTION.id) {
 			runWithErrorToast('Couldn’t save that. Please log it again from Today.', () =>
 				logFromReminder(notificationId),
 			);

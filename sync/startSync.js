@@ -43,7 +43,7 @@ export function startSync({ services, repositories }) {
 	const tasks = MODULE_FACTORIES.map((createModule) => {
 		const { name, run, subscribe } = createModule({ services, repositories });
 		const requestRun = createSyncTask(run, (error) => recordResult(name, error));
-		return { requestRun, unsubscribe: subscribe(requestRun) };
+		return { name, requestRun, unsubscribe: subscribe(requestRun) };
 	});
 
 	const runAll = () => Promise.all(tasks.map(({ requestRun }) => requestRun()));
@@ -51,6 +51,7 @@ export function startSync({ services, repositories }) {
 
 	return {
 		runAll,
+		runModule: (moduleName) => tasks.find(({ name }) => name === moduleName).requestRun(),
 		getFailedModuleNames: () => failedModuleNames,
 		subscribeToStatus: statusEmitter.subscribe,
 		stop: combineSubscriptions([

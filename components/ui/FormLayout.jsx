@@ -36,7 +36,8 @@ export default function FormLayout({ header, footer, children }) {
 				{header}
 				<ScrollView
 					{...keyboardScrollProps}
-					tabIndex={Platform.OS === 'web' ? 0 : undefined}
+					// A hardware keyboard can scroll content that has no control.
+					tabIndex={0}
 					keyboardShouldPersistTaps="handled"
 					keyboardDismissMode="interactive"
 					contentContainerClassName="grow gap-3 px-5 pb-3"

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPill, buildShot, DAILY_REGIMEN } from '../builders';
+import { buildPill, buildShot, DAILY_REGIMEN, LIFETIME_ENTITLEMENT } from '../builders';
 import {
+	advanceTime,
 	enterForeground,
+	flushWork,
 	pickDateTime,
 	pressButton,
 	renderApp,
@@ -154,6 +156,28 @@ describe('"Log it"', () => {
 
 		expect(await app.readEntries()).toMatchObject([{ site: 'abdomen_left' }]);
 		expect(screen.queryByText('Log another shot?')).toBeNull();
+	});
+
+	test('on a cold start, waits for a renewal that the cache does not have yet', async () => {
+		const subscription = {
+			productId: 'monthly',
+			inTrial: false,
+			expiresAt: '2027-01-05T12:00:00Z',
+		};
+		const app = await renderApp({
+			now: SHOT_DAY,
+			entitlement: { ...LIFETIME_ENTITLEMENT, ...subscription },
+			billingState: {
+				connection: 'slow',
+				purchase: { ...subscription, expiresAt: '2027-02-05T12:00:00Z' },
+			},
+			prepareServices: ({ notifier }) => notifier.respond(REMINDER_ID, 'log'),
+		});
+
+		await advanceTime(11_000);
+		await flushWork();
+
+		expect([app.getPathname(), (await app.readEntries()).length]).toEqual(['/', 1]);
 	});
 
 	test('replayed after a restart, changes nothing', async () => {
