@@ -59,7 +59,7 @@ export default function AmountField({ control, kind, unit, shouldAutoFocus }) {
 							selectionColor={colors.primary}
 							value={field.value}
 							onChangeText={field.onChange}
-							className="h-[72px] min-w-11 shrink p-0 font-display text-foreground outline-none placeholder:text-muted-foreground"
+							className="h-[72px] min-w-11 shrink p-0 font-display text-foreground outline-none placeholder:text-muted-foreground web:placeholder-shown:text-foreground"
 							style={getInputStyle(field.value, isCompact ? 42 : 52)}
 						/>
 						<Text

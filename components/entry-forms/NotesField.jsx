@@ -22,7 +22,7 @@ export default function NotesField({ control }) {
 				textAlignVertical="top"
 				value={field.value}
 				onChangeText={field.onChange}
-				className="min-h-14 px-3.5 pb-1 pt-3.5 font-body text-[16px] text-foreground outline-none placeholder:text-muted-foreground web:[field-sizing:content]"
+				className="min-h-14 px-3.5 pb-1 pt-3.5 font-body text-[16px] text-foreground outline-none placeholder:text-muted-foreground web:[field-sizing:content] web:placeholder-shown:text-foreground"
 			/>
 			<View className="flex-row items-center justify-end gap-2 pb-2 pl-2.5 pr-3.5">
 				<InlineError message={fieldState.error?.message} className="flex-1" />
