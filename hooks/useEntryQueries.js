@@ -9,7 +9,7 @@ import { isTombstone } from '@/lib/entries';
 import { readAllEntries } from '@/storage/readAllEntries';
 import { readRecentEntries, readShotLog } from '@/storage/snapshot';
 
-/** Loads `{ shots, isLastShotKnown, damagedPartitions }`. */
+/** Loads the result of readShotLog. */
 export function useShotLog() {
 	const repositories = useRepositories();
 	return useQuery({
@@ -18,7 +18,7 @@ export function useShotLog() {
 	});
 }
 
-/** Loads `{ entries, damagedPartitions }` of `kinds` for the last seven days. */
+/** Loads `{ entries, corruptPartitions }` of `kinds` for the last seven days. */
 export function useRecentEntries(kinds) {
 	const repositories = useRepositories();
 	const todayDate = toDate(useNow());

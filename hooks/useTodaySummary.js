@@ -12,9 +12,6 @@ export function useTodaySummary(kind, formatEntries) {
 		return '…';
 	}
 	const isUnreadable =
-		isError ||
-		data.damagedPartitions.some(
-			({ month, isCorrupt }) => isCorrupt && month === getMonth(todayDate),
-		);
+		isError || data.corruptPartitions.some(({ month }) => month === getMonth(todayDate));
 	return isUnreadable ? 'Couldn’t load' : formatEntries(filterByDate(data.entries, todayDate));
 }

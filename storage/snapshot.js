@@ -5,9 +5,12 @@ import { getEntryDate, getEntryLocator, getLatestEntry } from '@/lib/entries';
 
 const RECENT_KINDS = ['pill', 'side_effect', 'protein', 'water'];
 
+// A quarantined partition is damaged but readable again, so it does not make current data uncertain.
+const filterCorrupt = (damagedPartitions) => damagedPartitions.filter(({ isCorrupt }) => isCorrupt);
+
 /**
- * Returns `{ shots, isLastShotKnown, damagedPartitions }`. `isLastShotKnown` is false when a corrupt
- * partition could hold the last shot; no countdown or suggestion may be shown then.
+ * Returns `{ shots, isLastShotKnown, damagedPartitions, corruptPartitions }`. `isLastShotKnown` is
+ * false when a corrupt partition could hold the last shot; no countdown or suggestion is shown then.
  */
 export async function readShotLog({ entryRepository }) {
 	const { entries: shots, damagedPartitions } = await entryRepository.readEntries({
@@ -15,13 +18,12 @@ export async function readShotLog({ entryRepository }) {
 	});
 	const lastShot = getLatestEntry(shots);
 	const lastShotMonth = lastShot ? getEntryLocator(lastShot).month : '';
-	const isLastShotKnown = !damagedPartitions.some(
-		({ month, isCorrupt }) => isCorrupt && month >= lastShotMonth,
-	);
-	return { shots, isLastShotKnown, damagedPartitions };
+	const corruptPartitions = filterCorrupt(damagedPartitions);
+	const isLastShotKnown = !corruptPartitions.some(({ month }) => month >= lastShotMonth);
+	return { shots, isLastShotKnown, damagedPartitions, corruptPartitions };
 }
 
-/** Returns `{ entries, damagedPartitions }` of `kinds` for the seven days that end on `todayDate`. */
+/** Returns `{ entries, corruptPartitions }` of `kinds` for the seven days that end on `todayDate`. */
 export async function readRecentEntries({ entryRepository }, todayDate, kinds = RECENT_KINDS) {
 	const firstDate = addDaysToDate(todayDate, 1 - DAYS_PER_WEEK);
 	// After westward travel, a running timer's pill can be dated tomorrow.
@@ -29,7 +31,7 @@ export async function readRecentEntries({ entryRepository }, todayDate, kinds = 
 	const { entries, damagedPartitions } = await entryRepository.readEntries({ kinds, months });
 	return {
 		entries: entries.filter((entry) => getEntryDate(entry) >= firstDate),
-		damagedPartitions,
+		corruptPartitions: filterCorrupt(damagedPartitions),
 	};
 }
 

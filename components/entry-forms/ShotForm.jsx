@@ -69,9 +69,7 @@ function LoadedShotForm({ title, entry, shotLog }) {
 
 	return (
 		<SheetFrame title={title} footer={<FormActions sheetForm={sheetForm} entry={entry} />}>
-			<DamagedPartitionsNotice
-				partitions={shotLog.damagedPartitions.filter(({ isCorrupt }) => isCorrupt)}
-			/>
+			<DamagedPartitionsNotice partitions={shotLog.corruptPartitions} />
 			<SiteField
 				control={control}
 				shots={otherShots}

@@ -23,8 +23,7 @@ export default function DailyPillSection({ regimen }) {
 		return <PlaceholderCard />;
 	}
 
-	const pills = data.entries;
-	const corruptPartitions = data.damagedPartitions.filter(({ isCorrupt }) => isCorrupt);
+	const { entries: pills, corruptPartitions } = data;
 	const runningPill = getRunningPill(pills, now);
 	return (
 		<>

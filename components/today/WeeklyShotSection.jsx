@@ -20,10 +20,8 @@ export default function WeeklyShotSection({ regimen }) {
 		return <PlaceholderCard />;
 	}
 
-	const { shots, isLastShotKnown, damagedPartitions } = shotLog;
-	const damageNotice = (
-		<DamagedPartitionsNotice partitions={damagedPartitions.filter(({ isCorrupt }) => isCorrupt)} />
-	);
+	const { shots, isLastShotKnown, corruptPartitions } = shotLog;
+	const damageNotice = <DamagedPartitionsNotice partitions={corruptPartitions} />;
 	if (!isLastShotKnown) {
 		return (
 			<>
