@@ -37,7 +37,7 @@ export function createBillingFake(keyValueStore) {
 		keyValueStore,
 	});
 
-	async function connect() {
+	async function checkConnection() {
 		await state.loaded;
 		const { connection } = state.get();
 		if (connection === 'unreachable') {
@@ -59,7 +59,7 @@ export function createBillingFake(keyValueStore) {
 	const isTrialAvailable = (productId) => productId === 'yearly' && state.get().purchase === null;
 
 	async function getEntitlement() {
-		await connect();
+		await checkConnection();
 		return buildEntitlement();
 	}
 
@@ -70,7 +70,7 @@ export function createBillingFake(keyValueStore) {
 		onEntitlementChange: emitter.subscribe,
 
 		async getProducts() {
-			await connect();
+			await checkConnection();
 			return Object.entries(PRICES).map(([id, price]) => ({
 				id,
 				price,
@@ -79,7 +79,7 @@ export function createBillingFake(keyValueStore) {
 		},
 
 		async purchase(productId) {
-			await connect();
+			await checkConnection();
 			const { purchaseOutcome } = state.get();
 			if (purchaseOutcome !== 'purchased') {
 				const error = new Error(`The purchase of "${productId}" is ${purchaseOutcome}`);

@@ -19,7 +19,7 @@ export function createHealthStoreFake(keyValueStore, name = 'Apple Health') {
 		keyValueStore,
 	});
 
-	async function connect() {
+	async function checkConnection() {
 		await state.loaded;
 		if (!state.get().isAvailable || state.get().isFailing) {
 			throw new Error('The fake health store is unreachable');
@@ -27,7 +27,7 @@ export function createHealthStoreFake(keyValueStore, name = 'Apple Health') {
 	}
 
 	async function checkAccess(kind) {
-		await connect();
+		await checkConnection();
 		if (state.get().isAccessDenied) {
 			throw new Error(`Access to kind "${kind}" is denied`);
 		}
@@ -54,12 +54,12 @@ export function createHealthStoreFake(keyValueStore, name = 'Apple Health') {
 		},
 
 		async requestAccess() {
-			await connect();
+			await checkConnection();
 			return !state.get().isAccessDenied;
 		},
 
 		async getAccess() {
-			await connect();
+			await checkConnection();
 			const kinds = state.get().isAccessDenied ? [] : INTAKE_KINDS;
 			return { readableKinds: kinds, writableKinds: kinds };
 		},

@@ -36,7 +36,7 @@ export function createDatabase(keyValueStore) {
 		invalidationEmitter.emit();
 	}
 
-	async function open() {
+	async function openDatabase() {
 		await checkSchemaVersion();
 		await finishPendingDeletion();
 		if (await finishPendingMove(store)) {
@@ -49,12 +49,12 @@ export function createDatabase(keyValueStore) {
 	function runExclusive(task) {
 		return enqueueTask(async () => {
 			if (!isOpen) {
-				await open();
+				await openDatabase();
 			}
 			try {
 				return await task(store);
 			} catch (error) {
-				// The task may have left a pending operation, which the next open() completes.
+				// The task may have left a pending operation, which the next openDatabase() completes.
 				isOpen = false;
 				throw error;
 			}

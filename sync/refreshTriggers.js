@@ -8,10 +8,10 @@ export function subscribeToRefreshTriggers(listener) {
 
 	function scheduleMidnightRefresh() {
 		clearTimeout(midnightTimeoutId);
-		midnightTimeoutId = setTimeout(refresh, getNextMidnight(new Date()) - Date.now());
+		midnightTimeoutId = setTimeout(runRefresh, getNextMidnight(new Date()) - Date.now());
 	}
 
-	function refresh() {
+	function runRefresh() {
 		scheduleMidnightRefresh();
 		listener();
 	}
@@ -19,7 +19,7 @@ export function subscribeToRefreshTriggers(listener) {
 	scheduleMidnightRefresh();
 	const subscription = AppState.addEventListener('change', (appState) => {
 		if (appState === 'active') {
-			refresh();
+			runRefresh();
 		}
 	});
 
